@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMountTime } from '@/hooks/use-current-time';
+import { useRuntime, useRuntimeState } from '@/hooks/use-runtime';
+import { getEndRange } from '@/lib/domain/session';
+import type { EndedSession } from '@/lib/domain/types';
+import { formatRelativeTime } from '@/lib/runtime/format-time';
+import { editEndTime } from '@/lib/runtime/session-edits';
+
+import { TimeEditSheet } from './time-edit-sheet';
+import { Button } from './ui/button';
+
+function EndTimeSheet({
+  session,
+  onClose,
+}: {
+  session: EndedSession;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const nowMs = useMountTime();
+  const sessions = useRuntimeState((state) => state.sessions);
+  const range = getEndRange(sessions, session, nowMs);
+  return (
+    <TimeEditSheet
+      title={t('summary.editEnd')}
+      range={range}
+      rangeHint={t('summary.endLimit', {
+        from: formatRelativeTime(t, range.minMs, nowMs),
+        to: formatRelativeTime(t, range.maxMs, nowMs),
+      })}
+      initialMs={Date.parse(session.endAt)}
+      oppositeEndMs={range.minMs}
+      pricing={session.ruleSnapshot}
+      onSave={(endMs) => editEndTime(runtime, session.id, endMs)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Opens the correction of a session's end time. */
+export function EndTimeButton({ session }: { session: EndedSession }): ReactElement {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Button
+        shape="chip"
+        tone="tinted"
+        label={t('common.edit')}
+        aria-label={t('summary.editEnd')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <EndTimeSheet session={session} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
