@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EndTimeButton } from '@/components/end-time-button';
+import { FeeBreakdown } from '@/components/fee-breakdown';
+import { FeeHero } from '@/components/fee-hero';
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/card';
+import { DetailRow } from '@/components/ui/detail-row';
+import { Icon } from '@/components/ui/icon';
+import { Sheet } from '@/components/ui/sheet';
+import { SPACING } from '@/constants/theme';
+import { useMountTime } from '@/hooks/use-current-time';
+import { useEndedSession } from '@/hooks/use-runtime';
+import { getRuleName } from '@/lib/runtime/format-rule';
+import { formatRelativeTime } from '@/lib/runtime/format-time';
+
+interface SummarySheetProps {
+  sessionId: string;
+  onClose(): void;
+}
+
+export function SummarySheet({ sessionId, onClose }: SummarySheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const nowMs = useMountTime();
+  const session = useEndedSession(sessionId);
+  if (!session) return null;
+
+  const times = [session.startAt, session.endAt].map((instant) =>
+    formatRelativeTime(t, Date.parse(instant), nowMs),
+  );
+  const header = (
+    <FeeHero
+      session={session}
+      title={t('summary.title')}
+      emblem={<Icon name="checkmark-circle" size={42} color="onGradient" />}
+      style={styles.hero}
+    />
+  );
+  return (
+    <Sheet header={header} onClose={onClose}>
+      <View>
+        <DetailRow
+          icon="time-outline"
+          label={t('summary.time')}
+          value={times.join(' – ')}
+          action={<EndTimeButton session={session} />}
+        />
+        {session.zoneName !== '' && (
+          <DetailRow icon="location-outline" label={t('summary.zone')} value={session.zoneName} />
+        )}
+        <DetailRow
+          icon="pricetag-outline"
+          label={t('summary.rule')}
+          value={getRuleName(t, session.ruleSnapshot)}
+        />
+      </View>
+      <Divider />
+      <FeeBreakdown session={session} />
+      <Button label={t('common.done')} onPress={onClose} style={styles.done} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: SPACING.section + SPACING.tight },
+  done: { marginTop: SPACING.tight },
+});
