@@ -3,7 +3,14 @@ import { createDefaultRule, DEFAULT_SETTINGS } from '@/lib/domain/defaults';
 import { matchRule } from '@/lib/domain/rule-matching';
 import { createActiveSession, createEndedSession } from '@/lib/domain/session';
 import { DAY_MS, formatIso, HOUR_MS, MINUTE_MS } from '@/lib/domain/time';
-import type { ActiveSession, Language, Rule, Session, SessionSource, Zone } from '@/lib/domain/types';
+import type {
+  ActiveSession,
+  Language,
+  Rule,
+  Session,
+  SessionSource,
+  Zone,
+} from '@/lib/domain/types';
 import { getStorageKey, serializeCollection } from '@/lib/storage/collection-storage';
 import { COLLECTION_NAMES, type Collections } from '@/lib/storage/collections';
 
@@ -65,7 +72,11 @@ export function createSampleSession(
 }
 
 /** Creates four rules with zones, and `sessionCount` ended sessions, two on each day with parking. */
-export function createSampleData(language: Language, nowMs: number, sessionCount = 130): SampleData {
+export function createSampleData(
+  language: Language,
+  nowMs: number,
+  sessionCount = 130,
+): SampleData {
   const rulesAndZones = { rules: createRules(language, nowMs), zones: createZones(language) };
   const sessions: Session[] = [];
   let dayStartMs = getBeijingDayStartMs(nowMs);

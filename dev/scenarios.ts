@@ -27,7 +27,10 @@ interface Scenario {
 }
 
 function changeRules(data: SampleData, changes: Partial<Rule>): SampleData {
-  return { ...data, rules: data.rules.map((rule) => (rule.isDefault ? rule : { ...rule, ...changes })) };
+  return {
+    ...data,
+    rules: data.rules.map((rule) => (rule.isDefault ? rule : { ...rule, ...changes })),
+  };
 }
 
 function applyLongNames(data: SampleData, language: Language): SampleData {
@@ -51,7 +54,11 @@ const SESSIONS_KEY = getStorageKey('sessions');
 export const SCENARIOS = {
   sample: {},
   'fresh-install': {
-    device: { disk: {}, locationPermission: 'undetermined', notificationPermission: 'undetermined' },
+    device: {
+      disk: {},
+      locationPermission: 'undetermined',
+      notificationPermission: 'undetermined',
+    },
   },
   'outside-zones': { device: { position: SAMPLE_SITES.suburb.position } },
   'no-gps': { device: { gps: 'silent' } },
@@ -68,7 +75,10 @@ export const SCENARIOS = {
   'tiered-time': { session: { siteId: 'airport', minutes: 200 } },
   'cap-reached': { session: { siteId: 'mall', minutes: 310 } },
   'three-days': { session: { siteId: 'airport', minutes: 4210 } },
-  'no-coordinates': { device: { gps: 'silent' }, session: { ...PAID_SESSION, changes: NO_LOCATION } },
+  'no-coordinates': {
+    device: { gps: 'silent' },
+    session: { ...PAID_SESSION, changes: NO_LOCATION },
+  },
   'no-address': {
     device: { isOffline: true },
     session: { ...PAID_SESSION, changes: { address: null } },
@@ -77,7 +87,8 @@ export const SCENARIOS = {
   muted: { session: { ...PAID_SESSION, changes: { isMuted: true } } },
   'rule-updated': {
     session: PAID_SESSION,
-    changeData: (data) => changeRules(data, { stepPrice: 6, updatedAt: formatIso(SCENARIO_START_MS) }),
+    changeData: (data) =>
+      changeRules(data, { stepPrice: 6, updatedAt: formatIso(SCENARIO_START_MS) }),
   },
   'no-maps-app': { device: { canOpenUrls: false }, session: PAID_SESSION },
   'trusted-devices': {

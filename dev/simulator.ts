@@ -23,10 +23,12 @@ const MAP_VIEWS = { available: SchematicMap, missing: null, crashing: CrashingMa
 export const device = createDevice();
 
 /** `launchCount` changes with each launch, which remounts the app. */
-export const simulator = createStore<{ appProcess: AppProcess | null; launchCount: number }>(() => ({
-  appProcess: null,
-  launchCount: 0,
-}));
+export const simulator = createStore<{ appProcess: AppProcess | null; launchCount: number }>(
+  () => ({
+    appProcess: null,
+    launchCount: 0,
+  }),
+);
 
 let stopProcess = (): void => {};
 

@@ -404,6 +404,13 @@ export const en = {
     resetTitle: 'Reset your {{names}}?',
     resetMessage: 'What could not be read is erased for good. Everything else is kept.',
   },
+  permissionPrompts: {
+    whenInUse: 'Your location picks the parking rate and marks where you left the car.',
+    always:
+      'When an automation starts parking with the app closed, your location picks the rate and marks the car.',
+    motion:
+      'Parkstub does not read motion data and never asks for it. Its location library supports it.',
+  },
   crash: {
     title: 'Something went wrong',
     hint: 'Your ticket, rules and history are saved.',

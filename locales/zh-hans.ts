@@ -390,6 +390,11 @@ export const zhHans: Translation = {
     resetTitle: '重置{{names}}？',
     resetMessage: '无法读取的内容将被永久清除，其他数据都会保留。',
   },
+  permissionPrompts: {
+    whenInUse: '你的位置用于匹配停车收费规则，并标记停车地点。',
+    always: '当自动化在应用未打开时开始停车，你的位置用于匹配收费规则并标记停车地点。',
+    motion: '停车票根不会读取或请求运动数据，只是所用的定位组件支持该功能。',
+  },
   crash: {
     title: '出了点问题',
     hint: '当前停车、规则和记录都已保存。',

@@ -12,7 +12,7 @@ import { formatBeijingTime, getBeijingDayOffset } from '@/lib/domain/beijing-tim
 import type { FeeIncrease } from '@/lib/domain/fee';
 import { calculateChargeProgress, getFeeStatus } from '@/lib/domain/fee-status';
 import { formatYuan } from '@/lib/domain/money';
-import { getElapsedMs } from '@/lib/domain/session';
+import { getElapsedMs, getRunningElapsedMs } from '@/lib/domain/session';
 import { formatCounter, SECOND_MS } from '@/lib/domain/time';
 import type { ActiveSession } from '@/lib/domain/types';
 import { getLocationName } from '@/lib/runtime/format-rule';
@@ -84,8 +84,7 @@ function ChargeProgress(props: ChargeProgressProps): ReactElement {
 export function TicketHead({ session }: { session: ActiveSession }): ReactElement {
   const { t } = useTranslation();
   const nowMs = useSessionTime(session.startAt);
-  // At the start instant, a rule without a free period has already begun its first step.
-  const elapsedMs = Math.max(1, getElapsedMs(session, nowMs));
+  const elapsedMs = getRunningElapsedMs(session, nowMs);
   const { phase, feeYuan, nextIncrease } = getFeeStatus(session.ruleSnapshot, elapsedMs);
   const nextChargeMs = nextIncrease && Date.parse(session.startAt) + nextIncrease.elapsedMs;
   const nextChargeLabel =

@@ -28,7 +28,12 @@ export function createFakeCommandChannel(device: Device): FakeCommandChannel {
         const id = `command-${resolvers.size}`;
         const requestedAtMs = getDeviceTimeMs(device);
         resolvers.set(id, resolve);
-        queue.push({ ...command, id, requestedAtMs, deadlineMs: requestedAtMs + COMMAND_TIMEOUT_MS });
+        queue.push({
+          ...command,
+          id,
+          requestedAtMs,
+          deadlineMs: requestedAtMs + COMMAND_TIMEOUT_MS,
+        });
         queueEvents.emitEvent();
       }),
   };

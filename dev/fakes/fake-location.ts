@@ -13,7 +13,8 @@ export function createFakeLocation(device: Device): LocationProvider {
     async requestPermission(scope) {
       const { dialogAnswer, locationPermission } = device.getState();
       if (dialogAnswer === 'allow') device.setState({ locationPermission: scope });
-      else if (locationPermission === 'undetermined') device.setState({ locationPermission: 'denied' });
+      else if (locationPermission === 'undetermined')
+        device.setState({ locationPermission: 'denied' });
     },
 
     watchPosition(listener) {

@@ -64,7 +64,9 @@ export function createFakeNotifier(device: Device): FakeNotifier {
 
     async clearDeliveredReminders(keptSessionId) {
       device.setState(({ deliveredReminders }) => ({
-        deliveredReminders: deliveredReminders.filter(({ sessionId }) => sessionId === keptSessionId),
+        deliveredReminders: deliveredReminders.filter(
+          ({ sessionId }) => sessionId === keptSessionId,
+        ),
       }));
     },
 
@@ -72,7 +74,8 @@ export function createFakeNotifier(device: Device): FakeNotifier {
       const subscriptions = [
         taps.addListener(() => listener('tapped')),
         device.subscribe((state, previous) => {
-          const hasNewDelivery = state.deliveredReminders.length > previous.deliveredReminders.length;
+          const hasNewDelivery =
+            state.deliveredReminders.length > previous.deliveredReminders.length;
           if (hasNewDelivery && state.isForeground) listener('received');
         }),
       ];

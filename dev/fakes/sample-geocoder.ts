@@ -29,7 +29,10 @@ export function createSampleGeocoder(device: Device): Geocoder {
     async getAddress(point) {
       await waitForResponse();
       const [nearest] = Object.values(SAMPLE_SITES)
-        .map(({ address, position }) => ({ address, distanceM: calculateDistanceM(position, point) }))
+        .map(({ address, position }) => ({
+          address,
+          distanceM: calculateDistanceM(position, point),
+        }))
         .filter(({ distanceM }) => distanceM <= ADDRESS_RANGE_M)
         .sort((a, b) => a.distanceM - b.distanceM);
       return nearest?.address[device.getState().language] ?? null;

@@ -91,7 +91,13 @@ function Streets({ isDark, origin }: { isDark: boolean; origin: Point }): ReactE
   );
 }
 
-function Marker({ marker, projection }: { marker: MapMarker; projection: Projection }): ReactElement {
+function Marker({
+  marker,
+  projection,
+}: {
+  marker: MapMarker;
+  projection: Projection;
+}): ReactElement {
   const [drag, setDrag] = useState<Point>({ x: 0, y: 0 });
   const { x, y } = projection.projectPosition(marker.position);
   const gesture = Gesture.Pan()
@@ -107,7 +113,10 @@ function Marker({ marker, projection }: { marker: MapMarker; projection: Project
     });
   return (
     <GestureDetector gesture={gesture}>
-      <View testID={`marker-${marker.id}`} style={[styles.marker, { left: x + drag.x, top: y + drag.y }]}>
+      <View
+        testID={`marker-${marker.id}`}
+        style={[styles.marker, { left: x + drag.x, top: y + drag.y }]}
+      >
         {marker.view}
       </View>
     </GestureDetector>

@@ -100,7 +100,10 @@ export function ControlPanel({ appProcess }: { appProcess: AppProcess }): ReactE
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <PanelGroup title="App">
         <PanelButton label="Relaunch" onPress={() => relaunchApp()} />
-        <PanelButton label="Reset to a fresh install" onPress={() => loadScenario('fresh-install')} />
+        <PanelButton
+          label="Reset to a fresh install"
+          onPress={() => loadScenario('fresh-install')}
+        />
         <PanelButton label="Reset to sample data" onPress={() => loadScenario(null)} />
       </PanelGroup>
       <PanelGroup title="Clock">
@@ -116,7 +119,11 @@ export function ControlPanel({ appProcess }: { appProcess: AppProcess }): ReactE
       </PanelGroup>
       <PanelGroup title="Position">
         {Object.values(SAMPLE_SITES).map(({ name, position }) => (
-          <PanelButton key={name.en} label={name.en} onPress={() => device.setState({ position })} />
+          <PanelButton
+            key={name.en}
+            label={name.en}
+            onPress={() => device.setState({ position })}
+          />
         ))}
       </PanelGroup>
       <CommandButtons appProcess={appProcess} />

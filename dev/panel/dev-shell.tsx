@@ -39,7 +39,9 @@ export function DevShell(): ReactElement | null {
     <SafeAreaProvider style={styles.window}>
       <SafeAreaView edges={['top']} style={styles.phone}>
         <Pressable role="button" style={styles.bar} onPress={() => setIsPanelOpen(!isPanelOpen)}>
-          <PanelText isDim>{isPanelOpen ? 'Hide simulator controls' : 'Simulator controls'}</PanelText>
+          <PanelText isDim>
+            {isPanelOpen ? 'Hide simulator controls' : 'Simulator controls'}
+          </PanelText>
         </Pressable>
         {isPanelOpen && <ControlPanel appProcess={appProcess} />}
         <ReminderBanner onTap={appProcess.notifier.tapReminder} />

@@ -9,7 +9,13 @@ export const PANEL_COLORS = {
   secondaryText: '#9AADAA',
 };
 
-export function PanelText({ children, isDim }: { children: string; isDim?: boolean }): ReactElement {
+export function PanelText({
+  children,
+  isDim,
+}: {
+  children: string;
+  isDim?: boolean;
+}): ReactElement {
   return <Text style={[styles.text, isDim && styles.dimText]}>{children}</Text>;
 }
 
@@ -21,13 +27,23 @@ interface PanelButtonProps {
 
 export function PanelButton({ label, isSelected, onPress }: PanelButtonProps): ReactElement {
   return (
-    <Pressable role="button" style={[styles.button, isSelected && styles.selected]} onPress={onPress}>
+    <Pressable
+      role="button"
+      style={[styles.button, isSelected && styles.selected]}
+      onPress={onPress}
+    >
       <Text style={[styles.text, isSelected && styles.selectedText]}>{label}</Text>
     </Pressable>
   );
 }
 
-export function PanelGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function PanelGroup({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View role="group" aria-label={title} style={styles.group}>
       <PanelText isDim>{title}</PanelText>

@@ -24,6 +24,11 @@ export function getElapsedMs(session: Session, nowMs: number): number {
   return Math.max(0, nowMs - Date.parse(session.startAt));
 }
 
+/** Returns the elapsed time to display. At the start instant, the first step has already begun. */
+export function getRunningElapsedMs(session: Session, nowMs: number): number {
+  return Math.max(1, getElapsedMs(session, nowMs));
+}
+
 export function getDurationMs(session: EndedSession): number {
   return getElapsedMs(session, Date.parse(session.endAt));
 }

@@ -4,7 +4,7 @@ import { formatBeijingTime } from '@/lib/domain/beijing-time';
 import { type FeeIncrease, listFeeIncreases } from '@/lib/domain/fee';
 import { getFeeStatus } from '@/lib/domain/fee-status';
 import { formatYuan } from '@/lib/domain/money';
-import { getElapsedMs } from '@/lib/domain/session';
+import { getRunningElapsedMs } from '@/lib/domain/session';
 import type { Session, Settings } from '@/lib/domain/types';
 import type {
   CarPlayScreen,
@@ -21,6 +21,10 @@ const MAX_TIMELINE_LENGTH = 99;
 /** Keeps the Live Activity under 4 KB whatever the length of the address. */
 const MAX_DETAIL_LENGTH = 200;
 
+function formatMinimumFee(yuan: number): string {
+  return `${formatYuan(yuan)}+`;
+}
+
 function formatNextCharge(t: TFunction, startMs: number, increase?: FeeIncrease | null): string {
   if (!increase) return t('ticket.noMoreCharges');
   return t('liveStatus.nextCharge', { time: formatBeijingTime(startMs + increase.elapsedMs) });
@@ -28,7 +32,7 @@ function formatNextCharge(t: TFunction, startMs: number, increase?: FeeIncrease 
 
 function buildTicketStatus(t: TFunction, session: Session, nowMs: number): TicketStatus {
   const startMs = Date.parse(session.startAt);
-  const status = getFeeStatus(session.ruleSnapshot, getElapsedMs(session, nowMs));
+  const status = getFeeStatus(session.ruleSnapshot, getRunningElapsedMs(session, nowMs));
   const staleAtMs = status.nextIncrease && startMs + status.nextIncrease.elapsedMs;
   const detail = [session.note, session.address].filter(Boolean).join(' · ');
   return {
@@ -37,6 +41,7 @@ function buildTicketStatus(t: TFunction, session: Session, nowMs: number): Ticke
     zone: getLocationName(t, session),
     detail: Array.from(detail).slice(0, MAX_DETAIL_LENGTH).join(''),
     elapsedLabel: t('ticket.elapsed'),
+    feeLabel: t('common.estimatedFee'),
     current: {
       atMs: nowMs,
       phase: status.phase,
@@ -45,6 +50,7 @@ function buildTicketStatus(t: TFunction, session: Session, nowMs: number): Ticke
     },
     asOf: t('liveStatus.asOf', { time: formatBeijingTime(nowMs) }),
     staleAtMs,
+    staleFee: formatMinimumFee((status.nextIncrease ?? status).feeYuan),
     staleCaption: staleAtMs ? t('liveStatus.stale', { time: formatBeijingTime(staleAtMs) }) : '',
   };
 }
@@ -52,7 +58,7 @@ function buildTicketStatus(t: TFunction, session: Session, nowMs: number): Ticke
 /** When increases follow the last entry, that entry marks the fee as outdated. */
 function buildTimeline(t: TFunction, session: Session, nowMs: number): FeeSnapshot[] {
   const startMs = Date.parse(session.startAt);
-  const elapsedMs = getElapsedMs(session, nowMs);
+  const elapsedMs = getRunningElapsedMs(session, nowMs);
   const increases = listFeeIncreases(session.ruleSnapshot, elapsedMs, MAX_TIMELINE_LENGTH + 1);
   return increases.slice(0, MAX_TIMELINE_LENGTH).map((increase, index) => {
     const nextIncrease = increases[index + 1];
@@ -60,7 +66,7 @@ function buildTimeline(t: TFunction, session: Session, nowMs: number): FeeSnapsh
     return {
       atMs: startMs + increase.elapsedMs,
       phase: increase.isCapReached ? 'capped' : 'paid',
-      fee: formatYuan(increase.feeYuan) + (isOutdated ? '+' : ''),
+      fee: isOutdated ? formatMinimumFee(increase.feeYuan) : formatYuan(increase.feeYuan),
       caption: isOutdated ? t('liveStatus.outdated') : formatNextCharge(t, startMs, nextIncrease),
     };
   });
@@ -79,7 +85,7 @@ export function buildCarPlayScreen(
   }
 
   const startMs = Date.parse(session.startAt);
-  const elapsedMs = getElapsedMs(session, nowMs);
+  const elapsedMs = getRunningElapsedMs(session, nowMs);
   const { feeYuan, nextIncrease } = getFeeStatus(session.ruleSnapshot, elapsedMs);
   const nextCharge = nextIncrease
     ? formatRelativeTime(t, startMs + nextIncrease.elapsedMs, nowMs)

@@ -17,10 +17,13 @@ export interface TicketStatus {
   /** The note and the address. */
   detail: string;
   elapsedLabel: string;
+  feeLabel: string;
   current: FeeSnapshot;
   asOf: string;
   /** The next fee increase. Null when the fee never rises again. */
   staleAtMs: number | null;
+  /** Shown after `staleAtMs`: the fee after that increase, as a lower bound. */
+  staleFee: string;
   staleCaption: string;
 }
 

@@ -11,7 +11,8 @@ const findControl = (page, name) =>
 const findInput = (page, name) => page.getByRole('textbox', { name, exact: true }).last();
 
 const press = (key, values) => (page, t) => findControl(page, t(key, values)).click();
-const pressMatching = (pattern) => (page) => page.getByRole('button', { name: pattern }).first().click();
+const pressMatching = (pattern) => (page) =>
+  page.getByRole('button', { name: pattern }).first().click();
 const type = (key, text, values) => (page, t) => findInput(page, t(key, values)).fill(text);
 const waitForText = (key) => (page, t) => page.getByText(t(key)).first().waitFor();
 const swipe = (testId) => (page) => swipeBar(page, testId);
@@ -157,7 +158,8 @@ export const SCREEN_STATES = {
     'sample',
     ...MALL_RULE,
     // A browser has no keyboard, so the window shrinks by the height of one.
-    (page) => page.setViewportSize({ ...page.viewportSize(), height: page.viewportSize().height - 290 }),
+    (page) =>
+      page.setViewportSize({ ...page.viewportSize(), height: page.viewportSize().height - 290 }),
     type('ruleEditor.cap', '45'),
   ],
 

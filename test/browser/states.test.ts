@@ -26,16 +26,19 @@ function scaleText(fontScale) {
 function listLayoutDefects(minTouchSize) {
   const app = document.querySelector('[data-testid=app]');
   const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
-  const controlSelector = 'input, select, [role=button], [role=tab], [role=radio], [role=switch], [role=slider]';
+  const controlSelector =
+    'input, select, [role=button], [role=tab], [role=radio], [role=switch], [role=slider]';
   const defects = [];
   for (const control of [...app.querySelectorAll(controlSelector)].filter(isShown)) {
     const label = control.getAttribute('aria-label');
     const { width, height } = control.getBoundingClientRect();
     if (!label) defects.push(`No label: ${control.outerHTML.slice(0, 120)}`);
-    if (Math.min(width, height) < minTouchSize - 0.5) defects.push(`${width} x ${height}: ${label}`);
+    if (Math.min(width, height) < minTouchSize - 0.5)
+      defects.push(`${width} x ${height}: ${label}`);
   }
   for (const text of [...app.querySelectorAll('[dir=auto]')].filter(isShown)) {
-    if (text.getBoundingClientRect().right > innerWidth) defects.push(`Overflow: ${text.textContent}`);
+    if (text.getBoundingClientRect().right > innerWidth)
+      defects.push(`Overflow: ${text.textContent}`);
   }
   return defects;
 }
