@@ -38,7 +38,8 @@ export default defineConfig({
     ...VARIANTS.map(({ name, ...use }) => ({
       name: `states-${name}`,
       testMatch: 'states.test.ts',
-      use: { ...use, deviceScaleFactor: 2 },
+      // Reduced motion skips the swipe hint, and shows that sheets still open under it.
+      use: { ...use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' as const } },
       metadata: { outputName: name, fontScale: name === 'small-big-text' ? 1.35 : 1 },
     })),
   ],

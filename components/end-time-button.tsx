@@ -5,7 +5,7 @@ import { useMountTime } from '@/hooks/use-current-time';
 import { useRuntime, useRuntimeState } from '@/hooks/use-runtime';
 import { getEndRange } from '@/lib/domain/session';
 import type { EndedSession } from '@/lib/domain/types';
-import { formatRelativeTime } from '@/lib/runtime/format-time';
+import { formatTimeSpan } from '@/lib/runtime/format-time';
 import { editEndTime } from '@/lib/runtime/session-edits';
 
 import { TimeEditSheet } from './time-edit-sheet';
@@ -27,10 +27,7 @@ function EndTimeSheet({
     <TimeEditSheet
       title={t('summary.editEnd')}
       range={range}
-      rangeHint={t('summary.endLimit', {
-        from: formatRelativeTime(t, range.minMs, nowMs),
-        to: formatRelativeTime(t, range.maxMs, nowMs),
-      })}
+      rangeHint={t('summary.endLimit', formatTimeSpan(t, range.minMs, range.maxMs, nowMs))}
       initialMs={Date.parse(session.endAt)}
       oppositeEndMs={range.minMs}
       pricing={session.ruleSnapshot}

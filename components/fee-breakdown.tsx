@@ -20,12 +20,14 @@ function formatLineLabel(t: TFunction, line: BreakdownLine): string {
       return line.firstDay === line.lastDay
         ? t('summary.dayLine', { day: line.firstDay })
         : t('summary.daysLine', { firstDay: line.firstDay, lastDay: line.lastDay });
-    case 'steps':
-      return t('summary.stepsLine', {
+    case 'steps': {
+      const label = t('summary.stepsLine', {
         steps: line.stepCount,
         step: formatMinutes(t, line.stepMinutes),
         price: formatYuan(line.stepPrice),
       });
+      return line.day === null ? label : `${t('summary.dayLine', { day: line.day })} · ${label}`;
+    }
     case 'cap':
       return t('summary.capLine', { amount: formatYuan(line.capYuan) });
   }

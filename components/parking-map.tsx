@@ -13,6 +13,7 @@ import { Column, layoutStyles } from './ui/layout';
 import { Text } from './ui/text';
 
 const PIN_SIZE = 38;
+const RING_SIZES = [290, 370, 450, 530];
 
 export function CarPin(): ReactElement {
   const { colors } = useTheme();
@@ -58,12 +59,25 @@ export function MapPlaceholder(props: MapPlaceholderProps): ReactElement {
         props.style,
       ]}
     >
-      <Icon name={props.icon} size={26} />
+      <View style={[layoutStyles.center, styles.rings]}>
+        {RING_SIZES.map((size) => (
+          <View
+            key={size}
+            style={[
+              styles.ring,
+              { width: size, height: size, borderColor: colors.placeholderRing },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={[layoutStyles.center, styles.disc, { backgroundColor: colors.surface }]}>
+        <Icon name={props.icon} size={22} />
+      </View>
       <Text variant="strong" align="center">
         {props.title}
       </Text>
       {props.message !== undefined && (
-        <Text variant="secondary" color="secondaryText" align="center">
+        <Text variant="secondary" color="secondaryText" align="center" style={styles.message}>
           {props.message}
         </Text>
       )}
@@ -103,6 +117,14 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: FIXED_COLORS.knob,
   },
-  placeholder: { paddingVertical: SPACING.gap, paddingHorizontal: SPACING.section },
+  placeholder: {
+    paddingVertical: SPACING.gap,
+    paddingHorizontal: SPACING.section,
+    overflow: 'hidden',
+  },
+  rings: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  ring: { position: 'absolute', borderRadius: RADII.pill, borderWidth: 1.5 },
+  disc: { width: 44, height: 44, borderRadius: RADII.pill },
+  message: { maxWidth: 250 },
   map: { overflow: 'hidden' },
 });

@@ -11,6 +11,7 @@ interface TextEntryFormProps {
   label: string;
   placeholder: string;
   initialText?: string;
+  autoFocus?: boolean;
   submitLabel: string;
   onSubmit(text: string): Promise<CommandResult>;
   onSuccess(): void;
@@ -25,7 +26,7 @@ export function TextEntryForm(props: TextEntryFormProps): ReactElement {
     <>
       <TextField
         InputComponent={BottomSheetTextInput}
-        autoFocus
+        autoFocus={props.autoFocus}
         label={props.label}
         placeholder={props.placeholder}
         value={text}

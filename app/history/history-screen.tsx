@@ -35,6 +35,12 @@ function EmptyHistory(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isParking = useRuntimeState((state) => getActiveSession(state.sessions) !== null);
+  const isUnreadable = useRuntimeState((state) =>
+    state.storageLock?.collectionNames.includes('sessions'),
+  );
+  if (isUnreadable) {
+    return <EmptyState title={t('history.unavailable')} message={t('history.unavailableHint')} />;
+  }
   return (
     <EmptyState title={t('history.empty')} message={t('history.emptyHint')}>
       <Button

@@ -25,6 +25,7 @@ export function NoteSheet({ session, onClose }: SessionSheetProps): ReactElement
   return (
     <Sheet content="textInput" header={t('ticket.noteTitle')} onClose={onClose}>
       <TextEntryForm
+        autoFocus
         label={t('ticket.noteLabel')}
         placeholder={t('ticket.notePlaceholder')}
         initialText={session.note}

@@ -14,7 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { useMountTime } from '@/hooks/use-current-time';
 import { useEndedSession } from '@/hooks/use-runtime';
 import { getRuleName } from '@/lib/runtime/format-rule';
-import { formatRelativeTime } from '@/lib/runtime/format-time';
+import { formatTimeSpan } from '@/lib/runtime/format-time';
 
 interface SummarySheetProps {
   sessionId: string;
@@ -27,8 +27,11 @@ export function SummarySheet({ sessionId, onClose }: SummarySheetProps): ReactEl
   const session = useEndedSession(sessionId);
   if (!session) return null;
 
-  const times = [session.startAt, session.endAt].map((instant) =>
-    formatRelativeTime(t, Date.parse(instant), nowMs),
+  const { from, to } = formatTimeSpan(
+    t,
+    Date.parse(session.startAt),
+    Date.parse(session.endAt),
+    nowMs,
   );
   const header = (
     <FeeHero
@@ -44,7 +47,7 @@ export function SummarySheet({ sessionId, onClose }: SummarySheetProps): ReactEl
         <DetailRow
           icon="time-outline"
           label={t('summary.time')}
-          value={times.join(' – ')}
+          value={`${from} – ${to}`}
           action={<EndTimeButton session={session} />}
         />
         {session.zoneName !== '' && (

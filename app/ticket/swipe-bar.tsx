@@ -116,7 +116,7 @@ export function SwipeBar(props: SwipeBarProps): ReactElement {
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap, paddingTop: 6 },
   track: { height: BAR_HEIGHT, borderRadius: RADII.pill, overflow: 'hidden' },
-  fill: { borderRadius: RADII.pill, backgroundColor: FIXED_COLORS.gradientTrack },
+  fill: { borderRadius: RADII.pill, backgroundColor: FIXED_COLORS.swipeFill },
   chevrons: { position: 'absolute', right: SPACING.section },
   chevron: { marginLeft: -7 },
   grip: { width: BAR_HEIGHT, height: BAR_HEIGHT },

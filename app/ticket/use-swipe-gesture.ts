@@ -19,9 +19,9 @@ import { SPRING_CONFIG } from '@/constants/theme';
 /** The fraction of the travel past which a release completes the swipe. Velocity never counts. */
 export const COMPLETION_THRESHOLD = 0.85;
 
-const ACTIVATION_DISTANCE = 6;
+const HORIZONTAL_SLOP = 6;
 /** Applies only before activation, so vertical drift during a swipe does not lose it. */
-const VERTICAL_FAILURE_DISTANCE = 24;
+const VERTICAL_SLOP = 24;
 const HINT_PROGRESS = 0.07;
 const HINT_DELAY_MS = 700;
 const HINT_REPEAT_COUNT = 2;
@@ -45,6 +45,9 @@ export function useSwipeGesture(testId: string, onComplete: () => Promise<boolea
   const progress = useSharedValue(0);
   const travel = useSharedValue(0);
   const isLocked = useSharedValue(false);
+  const grabX = useSharedValue(0);
+  // Android restarts the translation at activation, which would leave the thumb behind the finger.
+  const activationDistance = useSharedValue(0);
 
   useEffect(() => {
     if (isMotionReduced) return;
@@ -71,20 +74,25 @@ export function useSwipeGesture(testId: string, onComplete: () => Promise<boolea
 
   function calculateProgress(translationX: number): number {
     'worklet';
-    return travel.get() > 0 ? Math.min(1, Math.max(0, translationX / travel.get())) : 0;
+    const distance = translationX + activationDistance.get();
+    return travel.get() > 0 ? Math.min(1, Math.max(0, distance / travel.get())) : 0;
   }
 
   const gesture = Gesture.Pan()
     .withTestId(testId)
     .maxPointers(1)
-    .activeOffsetX(ACTIVATION_DISTANCE)
-    .failOffsetX(-ACTIVATION_DISTANCE * 2)
-    .failOffsetY([-VERTICAL_FAILURE_DISTANCE, VERTICAL_FAILURE_DISTANCE])
+    .activeOffsetX(HORIZONTAL_SLOP)
+    .failOffsetX(-HORIZONTAL_SLOP * 2)
+    .failOffsetY([-VERTICAL_SLOP, VERTICAL_SLOP])
     .shouldCancelWhenOutside(false)
-    .onBegin(() => {
+    .onBegin(({ absoluteX }) => {
       if (isLocked.get()) return;
+      grabX.set(absoluteX);
       cancelAnimation(progress);
       scheduleOnRN(playTapHaptic);
+    })
+    .onStart(({ absoluteX, translationX }) => {
+      activationDistance.set(Math.max(0, absoluteX - grabX.get() - translationX));
     })
     .onUpdate(({ translationX }) => {
       if (isLocked.get()) return;

@@ -1,5 +1,4 @@
 import {
-  type BillingPeriod,
   calculatePeriodFen,
   calculateUncappedFen,
   countBilledSteps,
@@ -14,7 +13,7 @@ import type { Pricing } from './types';
 export type BreakdownLine = { amountYuan: number } & (
   | { kind: 'free'; minutes: number }
   | { kind: 'days'; firstDay: number; lastDay: number }
-  | { kind: 'steps'; stepCount: number; stepMinutes: number; stepPrice: number }
+  | { kind: 'steps'; day: number | null; stepCount: number; stepMinutes: number; stepPrice: number }
   | { kind: 'cap'; capYuan: number }
 );
 
@@ -33,7 +32,8 @@ function listDayLines(rule: Pricing, dayCount: number): BreakdownLine[] {
     : [createLine(1, 1, firstDayFen), createLine(2, dayCount, laterDayFen)];
 }
 
-function listPeriodLines(rule: Pricing, period: BillingPeriod, offsetMs: number): BreakdownLine[] {
+function listPeriodLines(rule: Pricing, periodIndex: number, offsetMs: number): BreakdownLine[] {
+  const period = getBillingPeriod(rule, periodIndex);
   const lines: BreakdownLine[] = [];
   if (period.freeMs > 0 && (rule.isFreePeriodDeducted || offsetMs <= period.freeMs)) {
     lines.push({ kind: 'free', minutes: rule.freeMinutes, amountYuan: 0 });
@@ -43,6 +43,7 @@ function listPeriodLines(rule: Pricing, period: BillingPeriod, offsetMs: number)
     if (stepCount === 0) continue;
     lines.push({
       kind: 'steps',
+      day: periodIndex > 0 ? periodIndex + 1 : null,
       stepCount,
       stepMinutes: rule.stepMinutes,
       stepPrice: convertToYuan(range.priceFen),
@@ -59,9 +60,8 @@ function listPeriodLines(rule: Pricing, period: BillingPeriod, offsetMs: number)
 
 export function listBreakdownLines(rule: Pricing, elapsedMs: number): BreakdownLine[] {
   const periodIndex = getPeriodIndex(rule, elapsedMs);
-  const period = getBillingPeriod(rule, periodIndex);
   return [
     ...(periodIndex > 0 ? listDayLines(rule, periodIndex) : []),
-    ...listPeriodLines(rule, period, elapsedMs - periodIndex * DAY_MS),
+    ...listPeriodLines(rule, periodIndex, elapsedMs - periodIndex * DAY_MS),
   ];
 }

@@ -26,7 +26,7 @@ export function getStepPrices(pricing: Pricing): { firstPrice: number; lastPrice
   };
 }
 
-/** Formats a one-line summary such as `15 min free · ¥10.00, then ¥5.00/h · cap ¥60.00`. */
+/** Formats a summary such as `30 min free · ¥5.00/h`. Only one of the free period and the cap fits. */
 export function formatPriceSummary(t: TFunction, pricing: Pricing): string {
   if (getFreeDurationMs(pricing) === null) return t('pricing.alwaysFree');
 
@@ -40,7 +40,7 @@ export function formatPriceSummary(t: TFunction, pricing: Pricing): string {
     firstPrice === lastPrice
       ? last
       : t('pricing.firstThen', { first: formatYuan(firstPrice), last }),
-    capYuan !== null && t(capKey, { amount: formatYuan(capYuan) }),
+    freeMinutes === 0 && capYuan !== null && t(capKey, { amount: formatYuan(capYuan) }),
   ]
     .filter(Boolean)
     .join(' · ');

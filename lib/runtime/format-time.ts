@@ -56,3 +56,16 @@ export function formatRelativeTime(t: TFunction, epochMs: number, nowMs: number)
   if (dayOffset === 1) return t('date.tomorrowAt', { time });
   return dayOffset === -1 ? t('date.yesterdayAt', { time }) : formatDateTime(t, epochMs, nowMs);
 }
+
+/** Formats both ends of a span. Unless both are today, each has its date. */
+export function formatTimeSpan(
+  t: TFunction,
+  fromMs: number,
+  toMs: number,
+  nowMs: number,
+): { from: string; to: string } {
+  const isToday = [fromMs, toMs].every((epochMs) => getBeijingDayOffset(nowMs, epochMs) === 0);
+  const formatEnd = (epochMs: number): string =>
+    isToday ? formatBeijingTime(epochMs) : formatDateTime(t, epochMs, nowMs);
+  return { from: formatEnd(fromMs), to: formatEnd(toMs) };
+}

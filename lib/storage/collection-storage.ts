@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import type { KeyValueStorage } from '@/lib/services/key-value-storage';
 
 import { COLLECTION_VALIDATORS, type CollectionName, type Collections } from './collections';
@@ -27,7 +29,7 @@ export function writeCollection<Name extends CollectionName>(
 
 function parseEnvelope(rawValue: string): { version: number; data?: unknown } | null {
   try {
-    return envelopeSchema.parse(JSON.parse(rawValue));
+    return v.parse(envelopeSchema, JSON.parse(rawValue));
   } catch {
     return null;
   }

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createDefaultRule, DEFAULT_SETTINGS } from '@/lib/domain/defaults';
 import { isSessionEnded } from '@/lib/domain/session';
@@ -6,14 +6,14 @@ import type { Rule, ScheduledReminder, Session, Settings, Zone } from '@/lib/dom
 
 import {
   collectionNameSchema,
+  createSessionSchema,
   reminderSchema,
   ruleSchema,
-  sessionSchema,
   settingsFieldSchemas,
   zoneSchema,
 } from './schemas';
 
-export type CollectionName = z.infer<typeof collectionNameSchema>;
+export type CollectionName = v.InferOutput<typeof collectionNameSchema>;
 
 export const COLLECTION_NAMES = collectionNameSchema.options;
 
@@ -46,15 +46,15 @@ export function createDefaultCollections(nowMs: number): Collections {
   };
 }
 
-function listValidItems<Item>(data: unknown, schema: z.ZodMiniType<Item>): Item[] {
+function listValidItems<Item>(data: unknown, schema: v.GenericSchema<Item>): Item[] {
   if (!Array.isArray(data)) return [];
-  return data.map((item) => schema.safeParse(item).data).filter((item) => item !== undefined);
+  return data.filter((item) => v.is(schema, item));
 }
 
 /** Lists the valid records. Of records that share an id, the last is kept. */
 function listValidRecords<Item extends { id: string }>(
   data: unknown,
-  schema: z.ZodMiniType<Item>,
+  schema: v.GenericSchema<Item>,
 ): Item[] {
   return [...new Map(listValidItems(data, schema).map((item) => [item.id, item])).values()];
 }
@@ -74,7 +74,7 @@ function validateRules(data: unknown, defaults: Rule[]): ValidatedData<Rule[]> {
 }
 
 function validateSessions(data: unknown): ValidatedData<Session[]> {
-  const sessions = listValidRecords(data, sessionSchema);
+  const sessions = listValidRecords(data, createSessionSchema());
   const activeSessions = sessions.filter((session) => !isSessionEnded(session));
   return compareWithStored(data, [...sessions.filter(isSessionEnded), ...activeSessions.slice(-1)]);
 }
@@ -83,7 +83,7 @@ function validateSettings(data: unknown, defaults: Settings): ValidatedData<Sett
   const storedFields: Record<string, unknown> = Object(data);
   const fieldSchemas = Object.entries(settingsFieldSchemas);
   const validEntries = fieldSchemas
-    .filter(([field, schema]) => schema.safeParse(storedFields[field]).success)
+    .filter(([field, schema]) => v.is(schema, storedFields[field]))
     .map(([field]) => [field, storedFields[field]]);
   return {
     value: { ...defaults, ...Object.fromEntries(validEntries) },

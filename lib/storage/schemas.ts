@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { MAX_PRICE_YUAN } from '@/lib/domain/money';
 import { MAX_FREE_MINUTES, MAX_TIER_COUNT } from '@/lib/domain/pricing-form';
@@ -14,10 +14,18 @@ import {
   type Zone,
 } from '@/lib/domain/types';
 
-const instantSchema = z.iso.datetime();
-const priceSchema = z.number().check(z.gte(0), z.lte(MAX_PRICE_YUAN));
-const latitudeSchema = z.number().check(z.gte(-90), z.lte(90));
-const longitudeSchema = z.number().check(z.gte(-180), z.lte(180));
+function createRangeSchema(min: number, max: number): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+const instantSchema = v.pipe(
+  v.string(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
+const integerSchema = v.pipe(v.number(), v.integer());
+const priceSchema = createRangeSchema(0, MAX_PRICE_YUAN);
+const latitudeSchema = createRangeSchema(-90, 90);
+const longitudeSchema = createRangeSchema(-180, 180);
 
 /** Returns whether the bounds ascend and only the last tier is open. */
 function areTiersOrdered(tiers: Tier[]): boolean {
@@ -27,74 +35,89 @@ function areTiersOrdered(tiers: Tier[]): boolean {
   );
 }
 
-export const ruleSchema: z.ZodMiniType<Rule> = z
-  .object({
-    id: z.string(),
-    name: z.string(),
-    isDefault: z.boolean(),
-    sortIndex: z.int(),
-    freeMinutes: z.int().check(z.gte(0), z.lte(MAX_FREE_MINUTES)),
-    isFreePeriodDeducted: z.boolean(),
-    mode: z.enum(['standard', 'tiered']),
-    stepMinutes: z.literal(STEP_MINUTES_OPTIONS),
+export const ruleSchema: v.GenericSchema<Rule> = v.pipe(
+  v.object({
+    id: v.string(),
+    name: v.string(),
+    isDefault: v.boolean(),
+    sortIndex: integerSchema,
+    freeMinutes: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_FREE_MINUTES)),
+    isFreePeriodDeducted: v.boolean(),
+    mode: v.picklist(['standard', 'tiered']),
+    stepMinutes: v.picklist(STEP_MINUTES_OPTIONS),
     stepPrice: priceSchema,
-    tiers: z
-      .array(z.object({ upToMinutes: z.nullable(z.int()), stepPrice: priceSchema }))
-      .check(z.maxLength(MAX_TIER_COUNT)),
-    capYuan: z.nullable(priceSchema.check(z.gt(0))),
-    capPeriod: z.enum(['session', 'daily']),
+    tiers: v.pipe(
+      v.array(v.object({ upToMinutes: v.nullable(integerSchema), stepPrice: priceSchema })),
+      v.maxLength(MAX_TIER_COUNT),
+    ),
+    capYuan: v.nullable(createRangeSchema(0.01, MAX_PRICE_YUAN)),
+    capPeriod: v.picklist(['session', 'daily']),
     createdAt: instantSchema,
-    updatedAt: z.nullable(instantSchema),
-  })
-  .check(z.refine((rule) => rule.mode === 'standard' || areTiersOrdered(rule.tiers)));
+    updatedAt: v.nullable(instantSchema),
+  }),
+  v.check((rule) => rule.mode === 'standard' || areTiersOrdered(rule.tiers)),
+);
 
-export const zoneSchema: z.ZodMiniType<Zone> = z.object({
-  id: z.string(),
-  ruleId: z.string(),
-  name: z.string(),
+export const zoneSchema: v.GenericSchema<Zone> = v.object({
+  id: v.string(),
+  ruleId: v.string(),
+  name: v.string(),
   lat: latitudeSchema,
   lng: longitudeSchema,
-  radiusM: z.int().check(z.gte(MIN_ZONE_RADIUS_M), z.lte(MAX_ZONE_RADIUS_M)),
+  radiusM: createRangeSchema(MIN_ZONE_RADIUS_M, MAX_ZONE_RADIUS_M),
 });
 
 const sessionFields = {
-  id: z.string(),
+  id: v.string(),
   createdAt: instantSchema,
   startAt: instantSchema,
-  lat: z.nullable(latitudeSchema),
-  lng: z.nullable(longitudeSchema),
-  address: z.nullable(z.string()),
-  ruleId: z.nullable(z.string()),
-  ruleSnapshot: ruleSchema,
-  isRuleUserSelected: z.boolean(),
-  zoneName: z.string(),
-  feeYuan: z.number().check(z.gte(0)),
-  source: z.enum(['app', 'shortcut', 'carplay']),
-  note: z.string(),
-  isMuted: z.boolean(),
+  lat: v.nullable(latitudeSchema),
+  lng: v.nullable(longitudeSchema),
+  address: v.nullable(v.string()),
+  ruleId: v.nullable(v.string()),
+  isRuleUserSelected: v.boolean(),
+  zoneName: v.string(),
+  feeYuan: v.pipe(v.number(), v.minValue(0)),
+  source: v.picklist(['app', 'shortcut', 'carplay']),
+  note: v.string(),
+  isMuted: v.boolean(),
 };
 
-export const sessionSchema: z.ZodMiniType<Session> = z.discriminatedUnion('state', [
-  z.object({ ...sessionFields, state: z.literal('active'), endAt: z.null() }),
-  z.object({ ...sessionFields, state: z.literal('ended'), endAt: instantSchema }),
-]);
+/**
+ * Creates the schema for one load. A long history repeats a few rule snapshots thousands of times,
+ * and serializing one is much cheaper than validating it again.
+ */
+export function createSessionSchema(): v.GenericSchema<Session> {
+  const validSnapshotTexts = new Set<string>();
+  const ruleSnapshot = v.custom<Rule>((snapshot) => {
+    const text = JSON.stringify(snapshot);
+    const isValid = validSnapshotTexts.has(text) || v.is(ruleSchema, snapshot);
+    if (isValid) validSnapshotTexts.add(text);
+    return isValid;
+  });
+  return v.union([
+    v.object({ state: v.literal('ended'), endAt: instantSchema, ...sessionFields, ruleSnapshot }),
+    v.object({ state: v.literal('active'), endAt: v.null(), ...sessionFields, ruleSnapshot }),
+  ]);
+}
 
-export const reminderSchema: z.ZodMiniType<ScheduledReminder> = z.object({
-  id: z.string(),
-  sessionId: z.string(),
+export const reminderSchema: v.GenericSchema<ScheduledReminder> = v.object({
+  id: v.string(),
+  sessionId: v.string(),
   fireAt: instantSchema,
-  kind: z.enum(['free_end', 'charge']),
+  kind: v.picklist(['free_end', 'charge']),
 });
 
-export const settingsFieldSchemas: { [Field in keyof Settings]: z.ZodMiniType<Settings[Field]> } = {
-  freeReminder: z.boolean(),
-  chargeReminder: z.boolean(),
-  leadMinutes: z.literal(LEAD_MINUTES_OPTIONS),
-  whitelist: z.array(z.string()),
-  liveActivity: z.boolean(),
-};
+export const settingsFieldSchemas: { [Field in keyof Settings]: v.GenericSchema<Settings[Field]> } =
+  {
+    freeReminder: v.boolean(),
+    chargeReminder: v.boolean(),
+    leadMinutes: v.picklist(LEAD_MINUTES_OPTIONS),
+    whitelist: v.array(v.string()),
+    liveActivity: v.boolean(),
+  };
 
-export const collectionNameSchema = z.enum([
+export const collectionNameSchema = v.picklist([
   'rules',
   'zones',
   'sessions',
@@ -103,7 +126,7 @@ export const collectionNameSchema = z.enum([
   'recoveryNotices',
 ]);
 
-export const envelopeSchema = z.object({
-  version: z.int().check(z.gte(1)),
-  data: z.optional(z.unknown()),
+export const envelopeSchema = v.object({
+  version: v.pipe(integerSchema, v.minValue(1)),
+  data: v.optional(v.unknown()),
 });

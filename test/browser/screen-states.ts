@@ -161,6 +161,7 @@ export const SCREEN_STATES = {
     (page) =>
       page.setViewportSize({ ...page.viewportSize(), height: page.viewportSize().height - 290 }),
     type('ruleEditor.cap', '45'),
+    scrollTo('ruleEditor.price'),
   ],
 
   'zone-new': ['no-gps', ...NEW_ZONE],
