@@ -53,7 +53,7 @@ export function StorageNotice(): ReactElement | null {
         <ConfirmSheet
           title={t('storage.resetTitle', { names })}
           message={t('storage.resetMessage')}
-          confirmLabel={t('storage.reset')}
+          confirmLabel={t('storage.confirmReset')}
           errorMessage={errorMessage}
           onConfirm={() => trackCommand(resetLockedCollections(runtime), closeSheet)}
           onClose={closeSheet}

@@ -403,6 +403,7 @@ export const en = {
     newerVersion: 'Your {{names}} came from a newer Parkstub',
     newerVersionHint: 'Nothing is saved for now, to protect it. Update the app to continue.',
     reset: 'Reset',
+    confirmReset: 'Erase and reset',
     resetTitle: 'Reset your {{names}}?',
     resetMessage: 'What could not be read is erased for good. Everything else is kept.',
   },

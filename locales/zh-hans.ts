@@ -389,6 +389,7 @@ export const zhHans: Translation = {
     newerVersion: '{{names}}来自更新的版本',
     newerVersionHint: '为保护数据，已暂停保存。请更新应用后继续。',
     reset: '重置',
+    confirmReset: '清除并重置',
     resetTitle: '重置{{names}}？',
     resetMessage: '无法读取的内容将被永久清除，其他数据都会保留。',
   },

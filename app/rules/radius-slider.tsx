@@ -47,8 +47,8 @@ export function RadiusSlider({ radiusM, onChange, onRelease }: RadiusSliderProps
           {t('zoneEditor.meters', { meters: MIN_ZONE_RADIUS_M })}
         </Text>
         <Slider
-          aria-label={t('zoneEditor.radius')}
-          aria-valuetext={radiusText}
+          accessibilityLabel={t('zoneEditor.radius')}
+          accessibilityValue={{ text: radiusText }}
           tapToSeek
           value={convertToFraction(radiusM)}
           minimumTrackTintColor={colors.primary}

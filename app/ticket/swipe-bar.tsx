@@ -95,7 +95,10 @@ export function SwipeBar(props: SwipeBarProps): ReactElement {
           </Row>
         </Animated.View>
         <GestureDetector gesture={gesture}>
-          <Animated.View style={[layoutStyles.center, styles.grip, thumbStyle]}>
+          <Animated.View
+            testID={`${testID}-thumb`}
+            style={[layoutStyles.center, styles.grip, thumbStyle]}
+          >
             <View style={[layoutStyles.center, styles.thumb]}>
               <Icon name={icon} size={24} color="onKnob" />
               <Animated.View style={[layoutStyles.center, styles.overlay, checkStyle]}>

@@ -86,15 +86,18 @@ export function useSwipeGesture(testId: string, onComplete: () => Promise<boolea
     .failOffsetY([-VERTICAL_SLOP, VERTICAL_SLOP])
     .shouldCancelWhenOutside(false)
     .onBegin(({ absoluteX }) => {
+      'worklet';
       if (isLocked.get()) return;
       grabX.set(absoluteX);
       cancelAnimation(progress);
       scheduleOnRN(playTapHaptic);
     })
     .onStart(({ absoluteX, translationX }) => {
+      'worklet';
       activationDistance.set(Math.max(0, absoluteX - grabX.get() - translationX));
     })
     .onUpdate(({ translationX }) => {
+      'worklet';
       if (isLocked.get()) return;
       const nextProgress = calculateProgress(translationX);
       if (nextProgress >= COMPLETION_THRESHOLD && progress.get() < COMPLETION_THRESHOLD) {
@@ -103,9 +106,11 @@ export function useSwipeGesture(testId: string, onComplete: () => Promise<boolea
       progress.set(nextProgress);
     })
     .onEnd(({ translationX }, isReleased) => {
+      'worklet';
       if (isReleased && calculateProgress(translationX) >= COMPLETION_THRESHOLD) completeSwipe();
     })
     .onFinalize(() => {
+      'worklet';
       if (!isLocked.get()) progress.set(withSpring(0, SPRING_CONFIG));
     });
 

@@ -27,7 +27,7 @@ export function PickerWheel<Value extends number>({
   return (
     <View style={[styles.frame, { borderColor: colors.border }]}>
       <Picker
-        aria-label={label}
+        accessibilityLabel={label}
         selectedValue={value}
         onValueChange={(_, index) => onChange(options[index]?.value ?? value)}
         style={[

@@ -29,6 +29,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   );
 }
 
+/** Keeps VoiceOver out of the screen behind the sheet, which is this view's sibling. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 interface SheetProps {
   /** A title with a close button, or a custom element that spans the full width. */
   header: string | ReactElement;
@@ -80,6 +89,7 @@ export function Sheet({ header, onClose, content = 'plain', children }: SheetPro
       keyboardBlurBehavior="restore"
       overrideReduceMotion={ReduceMotion.Never}
       animationConfigs={isMotionReduced ? REDUCED_MOTION_CONFIG : SPRING_CONFIG}
+      containerComponent={SheetContainer}
       handleComponent={null}
       backgroundComponent={SheetBackground}
       backdropComponent={(props) => (
@@ -93,7 +103,7 @@ export function Sheet({ header, onClose, content = 'plain', children }: SheetPro
       )}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.corners}>
-        <View role="dialog" aria-modal onAccessibilityEscape={onClose}>
+        <View role="dialog" onAccessibilityEscape={onClose}>
           {hasTitle ? (
             <Row style={styles.titleRow}>
               <Text role="heading" variant="header" style={layoutStyles.fill}>
@@ -148,6 +158,7 @@ const styles = StyleSheet.create({
     height: 4,
     borderRadius: 2,
   },
+  container: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
   titleRow: {
     paddingTop: SPACING.gutter,

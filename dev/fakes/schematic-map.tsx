@@ -102,6 +102,7 @@ function Marker({
   const { x, y } = projection.projectPosition(marker.position);
   const gesture = Gesture.Pan()
     .enabled(marker.onDragEnd !== undefined)
+    .minDistance(0)
     .runOnJS(true)
     .onUpdate(({ translationX, translationY }) => {
       setDrag({ x: translationX, y: translationY });
