@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMountTime } from '@/hooks/use-current-time';
 import { useRuntime, useRuntimeState } from '@/hooks/use-runtime';
 import { getEndRange } from '@/lib/domain/session';
+import { MINUTE_MS } from '@/lib/domain/time';
 import type { EndedSession } from '@/lib/domain/types';
 import { formatTimeSpan } from '@/lib/runtime/format-time';
 import { editEndTime } from '@/lib/runtime/session-edits';
@@ -29,6 +30,8 @@ function EndTimeSheet({
       range={range}
       rangeHint={t('summary.endLimit', formatTimeSpan(t, range.minMs, range.maxMs, nowMs))}
       initialMs={Date.parse(session.endAt)}
+      // With the start's seconds, 14:52 to 16:52 is two hours and not a second more.
+      offsetInMinuteMs={range.minMs % MINUTE_MS}
       oppositeEndMs={range.minMs}
       pricing={session.ruleSnapshot}
       onSave={(endMs) => editEndTime(runtime, session.id, endMs)}

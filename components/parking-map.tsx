@@ -103,7 +103,15 @@ export function ParkingMap({ unavailableMessage, style, ...props }: ParkingMapPr
     );
   }
   return (
-    <View aria-hidden style={[styles.map, { backgroundColor: colors.tintedSurface }, style]}>
+    <View
+      aria-hidden
+      style={[
+        styles.map,
+        !props.onPress && styles.inert,
+        { backgroundColor: colors.tintedSurface },
+        style,
+      ]}
+    >
       <MapView {...props} isDark={isDark} />
     </View>
   );
@@ -126,5 +134,6 @@ const styles = StyleSheet.create({
   ring: { position: 'absolute', borderRadius: RADII.pill, borderWidth: 1.5 },
   disc: { width: 44, height: 44, borderRadius: RADII.pill },
   message: { maxWidth: 250 },
+  inert: { pointerEvents: 'none' },
   map: { overflow: 'hidden' },
 });

@@ -31,7 +31,7 @@ export function StorageNotice(): ReactElement | null {
           title={t('storage.recovered')}
           message={t('storage.recoveredHint', { names })}
           action={{
-            label: t('liveStatus.dismiss'),
+            label: t('common.ok'),
             onPress: () => trackCommand(dismissRecoveryNotices(runtime)),
           }}
         />

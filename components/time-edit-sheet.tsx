@@ -20,6 +20,8 @@ interface TimeEditSheetProps {
   range: TimeRange;
   rangeHint: string;
   initialMs: number;
+  /** The seconds that a picked time gets, which the wheels do not show. */
+  offsetInMinuteMs: number;
   /** The other end of the session, against which the duration and the fee are previewed. */
   oppositeEndMs: number;
   pricing: Pricing;
@@ -32,11 +34,13 @@ export function TimeEditSheet(props: TimeEditSheetProps): ReactElement {
   const { t } = useTranslation();
   const { errorMessage, trackCommand } = useCommand();
   const [valueMs, setValueMs] = useState(clampTime(props.initialMs, props.range));
+  const selectMinute = (minuteStartMs: number): void =>
+    setValueMs(clampTime(minuteStartMs + props.offsetInMinuteMs, props.range));
   const durationMs = Math.abs(valueMs - props.oppositeEndMs);
   const fee = formatYuan(calculateFee(props.pricing, durationMs));
   return (
     <Sheet content="picker" header={props.title} onClose={props.onClose}>
-      <TimePicker range={props.range} valueMs={valueMs} onChange={setValueMs} />
+      <TimePicker range={props.range} valueMs={valueMs} onChange={selectMinute} />
       <PickerPreview title={`${formatDuration(t, durationMs)} · ${fee}`} hint={props.rangeHint} />
       <ErrorMessage message={errorMessage} />
       <Button

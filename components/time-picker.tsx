@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getBeijingDate } from '@/lib/domain/beijing-time';
-import { clampTime, formatTwoDigits, type TimeRange } from '@/lib/domain/time';
+import { formatTwoDigits, type TimeRange } from '@/lib/domain/time';
 import { getTimeWheels } from '@/lib/domain/time-picker';
 import { formatDate } from '@/lib/runtime/format-time';
 
@@ -17,7 +17,8 @@ const ALL_UNITS = ['day', ...CLOCK_UNITS] as const;
 interface TimePickerProps {
   range: TimeRange;
   valueMs: number;
-  onChange(valueMs: number): void;
+  /** Called with the start of the picked minute, which the caller clamps to `range`. */
+  onChange(minuteStartMs: number): void;
 }
 
 /** Picks a Beijing time inside `range`. The day wheel appears when the range spans days. */
@@ -44,7 +45,7 @@ export function TimePicker({ range, valueMs, onChange }: TimePickerProps): React
                 options={startsMs.map((value) => ({ value, label: formatOption(unit, value) }))}
                 value={selectedStartMs}
                 onChange={(startMs) =>
-                  onChange(clampTime(valueMs + startMs - selectedStartMs, range))
+                  onChange(wheels.minute.selectedStartMs + startMs - selectedStartMs)
                 }
               />
             </Field>

@@ -57,7 +57,8 @@ export const FIXED_COLORS = {
   gradientTrack: '#FFFFFF38',
   gradientBar: '#FFFFFF66',
   gradientBadge: '#00000033',
-  swipeFill: '#A8D48573',
+  startBarFill: '#8FD6A173',
+  endBarFill: '#7FB2E559',
   knob: '#FFFFFF',
   onKnob: '#173B2E',
   stubPaper: '#FFFFFF',
@@ -78,6 +79,9 @@ export const SPACING = { tight: 4, small: 8, gap: 12, card: 14, gutter: 18, sect
 export const RADII = { input: 12, button: 14, card: 16, sheet: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+
+/** Below this window height, the ticket's map becomes a thumbnail. */
+export const SHORT_WINDOW_HEIGHT = 740;
 
 export const FLOATING_SHADOW = '0 2px 8px rgba(13, 27, 42, 0.18)';
 

@@ -65,6 +65,7 @@ export function ActiveView({ session, onEnded }: ActiveViewProps): ReactElement 
         successMessage={t('summary.title')}
         icon="stop"
         gradient={[colors.endBar, colors.endBar]}
+        fillColor={colors.endBarFill}
         onComplete={endParking}
       />
     </Screen>

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { layoutStyles } from '@/components/ui/layout';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { GRADIENTS, RADII } from '@/constants/theme';
+import { FIXED_COLORS, GRADIENTS, RADII } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useRuntime, useRuntimeState } from '@/hooks/use-runtime';
 import { matchRule } from '@/lib/domain/rule-matching';
@@ -91,6 +91,7 @@ export function IdleView(): ReactElement {
         successMessage={t('idle.started')}
         icon="car"
         gradient={GRADIENTS.free}
+        fillColor={FIXED_COLORS.startBarFill}
         onComplete={() =>
           startSession(runtime, {
             source: 'app',

@@ -69,7 +69,7 @@ export function RulePreview({ match, isChosen, onChange }: RulePreviewProps): Re
           onPress={onChange}
         />
       </Row>
-      <Row align="stretch">
+      <Row align="stretch" style={layoutStyles.wrap}>
         {listPriceFacts(t, rule).map(({ value, caption }) => (
           <Column
             key={caption}
@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
   container: { padding: SPACING.card },
   fact: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: '26%',
     borderRadius: RADII.input,
     paddingHorizontal: SPACING.gap,

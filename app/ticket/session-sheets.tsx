@@ -62,6 +62,7 @@ export function StartTimeSheet({ session, onClose }: SessionSheetProps): ReactEl
       range={range}
       rangeHint={t('ticket.startLimit', { time: formatRelativeTime(t, range.minMs, nowMs) })}
       initialMs={Date.parse(session.startAt)}
+      offsetInMinuteMs={0}
       oppositeEndMs={nowMs}
       pricing={session.ruleSnapshot}
       onSave={(startMs) => editStartTime(runtime, session.id, startMs)}

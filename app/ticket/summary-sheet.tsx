@@ -27,7 +27,7 @@ export function SummarySheet({ sessionId, onClose }: SummarySheetProps): ReactEl
   const session = useEndedSession(sessionId);
   if (!session) return null;
 
-  const { from, to } = formatTimeSpan(
+  const { from, to, isToday } = formatTimeSpan(
     t,
     Date.parse(session.startAt),
     Date.parse(session.endAt),
@@ -47,7 +47,7 @@ export function SummarySheet({ sessionId, onClose }: SummarySheetProps): ReactEl
         <DetailRow
           icon="time-outline"
           label={t('summary.time')}
-          value={`${from} – ${to}`}
+          value={`${from} –${isToday ? ' ' : '\n'}${to}`}
           action={<EndTimeButton session={session} />}
         />
         {session.zoneName !== '' && (

@@ -27,6 +27,8 @@ interface SwipeBarProps {
   successMessage: string;
   icon: IconName;
   gradient: Gradient;
+  /** The color of the track behind the thumb. */
+  fillColor: string;
   /** On success the bar stays locked, and the caller replaces it. */
   onComplete(): Promise<CommandResult>;
 }
@@ -81,7 +83,14 @@ export function SwipeBar(props: SwipeBarProps): ReactElement {
           end={{ x: 1, y: 0 }}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fillStyle]} />
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.fill,
+            { backgroundColor: props.fillColor },
+            fillStyle,
+          ]}
+        />
         <Animated.View style={[StyleSheet.absoluteFill, layoutStyles.center, labelStyle]}>
           <Text variant="header" color="onGradient">
             {label}
@@ -119,7 +128,7 @@ export function SwipeBar(props: SwipeBarProps): ReactElement {
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap, paddingTop: 6 },
   track: { height: BAR_HEIGHT, borderRadius: RADII.pill, overflow: 'hidden' },
-  fill: { borderRadius: RADII.pill, backgroundColor: FIXED_COLORS.swipeFill },
+  fill: { borderRadius: RADII.pill },
   chevrons: { position: 'absolute', right: SPACING.section },
   chevron: { marginLeft: -7 },
   grip: { width: BAR_HEIGHT, height: BAR_HEIGHT },

@@ -67,9 +67,10 @@ export function TicketStub({ session }: { session: ActiveSession }): ReactElemen
     <>
       <Perforation />
       <Card style={styles.card}>
-        <CarLocation session={session} />
-        <Column gap={2}>
+        <CarLocation session={session}>
           <SessionFacts session={session} />
+        </CarLocation>
+        <Column gap={2} style={styles.actions}>
           <Row gap={6}>
             <Button
               shape="chip"
@@ -126,5 +127,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
+  actions: { marginTop: -SPACING.small },
   fixedChip: { flexShrink: 0 },
 });

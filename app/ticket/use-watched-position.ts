@@ -12,34 +12,28 @@ export interface WatchedPosition {
   hasTimedOut: boolean;
 }
 
-const INITIAL_POSITION: WatchedPosition = { fix: null, hasTimedOut: false };
-
 /** Watches the position while the screen is visible. The fix is cleared when the watch stops. */
 export function useWatchedPosition(): WatchedPosition {
   const { clock, location } = useRuntime().services;
   const isVisible = useIsVisible();
   const isGranted = useRuntimeState((state) => isLocationGranted(state.locationPermission));
-  const [position, setPosition] = useState(INITIAL_POSITION);
+  const [fix, setFix] = useState<LocationFix | null>(null);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useEffect(() => {
     if (!isVisible || !isGranted) return;
     const watchStartMs = clock.getNowMs();
     const stopWatching = location.watchPosition((nextFix) =>
-      setPosition((shown) => ({
-        ...shown,
-        fix: selectWatchedFix(shown.fix, nextFix, watchStartMs),
-      })),
+      setFix((shownFix) => selectWatchedFix(shownFix, nextFix, watchStartMs)),
     );
-    const timerId = setTimeout(
-      () => setPosition((shown) => ({ ...shown, hasTimedOut: true })),
-      FIX_TIMEOUT_MS,
-    );
+    const timerId = setTimeout(() => setHasTimedOut(true), FIX_TIMEOUT_MS);
     return () => {
       stopWatching();
       clearTimeout(timerId);
-      setPosition(INITIAL_POSITION);
+      setFix(null);
+      setHasTimedOut(false);
     };
   }, [clock, location, isVisible, isGranted]);
 
-  return position;
+  return { fix, hasTimedOut };
 }

@@ -49,7 +49,6 @@ function NativeMapView(props: MapViewProps & { provider: Provider }): ReactEleme
       provider={provider}
       initialRegion={getRegion(lat, lng, camera.spanM)}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
-      pointerEvents={onPress ? 'auto' : 'none'}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

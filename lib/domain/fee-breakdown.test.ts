@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildRule, convertMinutesToMs } from '@/test/builders';
 import { PROPERTY_OPTIONS, ruleArbitrary } from '@/test/fee-oracle';

@@ -7,6 +7,8 @@ const MAX_FIX_AGE_MS = 60 * SECOND_MS;
 const MAX_USABLE_ACCURACY_M = 200;
 /** Half the smallest zone radius: a better fix could rarely change the match. */
 const TARGET_ACCURACY_M = 25;
+/** A watch reports every second. A smaller move is noise and would redraw the screen for nothing. */
+const JITTER_DISTANCE_M = 3;
 
 function isFixFresh(fix: LocationFix, requestedAtMs: number): boolean {
   return fix.takenAtMs >= requestedAtMs - MAX_FIX_AGE_MS;
@@ -30,7 +32,9 @@ export function selectWatchedFix(
   nextFix: LocationFix,
   watchStartMs: number,
 ): LocationFix | null {
-  if (isFixUsable(nextFix, watchStartMs)) return nextFix;
-  if (shownFix === null || !isFixFresh(nextFix, watchStartMs)) return shownFix;
-  return calculateDistanceM(shownFix, nextFix) <= nextFix.accuracyM ? shownFix : null;
+  if (!isFixFresh(nextFix, watchStartMs)) return shownFix;
+  const distanceM = shownFix ? calculateDistanceM(shownFix, nextFix) : Infinity;
+  if (isFixUsable(nextFix, watchStartMs))
+    return distanceM <= JITTER_DISTANCE_M ? shownFix : nextFix;
+  return distanceM <= nextFix.accuracyM ? shownFix : null;
 }

@@ -3,7 +3,7 @@ import { getElapsedMs } from './session';
 import { formatIso, MINUTE_MS } from './time';
 import type { ReminderKind, ScheduledReminder, Session, Settings } from './types';
 
-export const MAX_CHARGE_REMINDER_COUNT = 24;
+const MAX_CHARGE_REMINDER_COUNT = 24;
 
 export interface PlannedReminder extends ScheduledReminder {
   increaseAtMs: number;

@@ -1,12 +1,12 @@
 import { createFailure, createSuccess } from './result';
 import type { Result } from './types';
 
-export const MAX_NAME_LENGTH = 30;
-export const MAX_NOTE_LENGTH = 80;
+const MAX_NAME_LENGTH = 30;
+const MAX_NOTE_LENGTH = 80;
 
 export type NameErrorCode = 'nameRequired' | 'nameTooLong';
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 

@@ -79,10 +79,7 @@ async function runCommand(
 }
 
 /** Runs a shortcut or CarPlay command. It needs no React tree and shows no permission dialog. */
-export async function handleCommand(
-  runtime: Runtime,
-  request: CommandRequest,
-): Promise<CommandResponse> {
+async function handleCommand(runtime: Runtime, request: CommandRequest): Promise<CommandResponse> {
   const result = await runCommand(runtime, request);
   const { t } = runtime.i18n;
   const activeSession = getActiveSession(runtime.store.getState().sessions);

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import { formatBeijingTime, getBeijingDate, getBeijingDayOffset } from '@/lib/domain/beijing-time';
-import { formatTwoDigits, MINUTE_MS } from '@/lib/domain/time';
+import { formatTwoDigits, MINUTE_MS, MINUTES_PER_DAY } from '@/lib/domain/time';
 
-/** Durations of two days or more are shown in days and hours. */
-const MIN_HOURS_FOR_DAYS = 48;
+/** A shorter duration is shown in hours. */
+const MIN_DAY_COUNT = 2;
 
 /** Formats whole minutes, such as `45 min`, `2 h` or `1 h 05 min`. */
 export function formatMinutes(t: TFunction, totalMinutes: number): string {
@@ -18,10 +18,11 @@ export function formatMinutes(t: TFunction, totalMinutes: number): string {
 /** Formats a duration. A started minute counts, as it does for the fee. */
 export function formatDuration(t: TFunction, durationMs: number): string {
   const totalMinutes = Math.ceil(durationMs / MINUTE_MS);
-  const hours = Math.floor(totalMinutes / 60);
-  return hours < MIN_HOURS_FOR_DAYS
-    ? formatMinutes(t, totalMinutes)
-    : t('duration.daysAndHours', { days: Math.floor(hours / 24), hours: hours % 24 });
+  const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
+  if (days < MIN_DAY_COUNT) return formatMinutes(t, totalMinutes);
+  const remainingMinutes = totalMinutes % MINUTES_PER_DAY;
+  if (remainingMinutes === 0) return t('duration.days', { days });
+  return t('duration.daysAndTime', { days, time: formatMinutes(t, remainingMinutes) });
 }
 
 /** Formats a Beijing date such as `10 Jan`, with its year when that differs from `nowMs`. */
@@ -63,9 +64,9 @@ export function formatTimeSpan(
   fromMs: number,
   toMs: number,
   nowMs: number,
-): { from: string; to: string } {
+): { from: string; to: string; isToday: boolean } {
   const isToday = [fromMs, toMs].every((epochMs) => getBeijingDayOffset(nowMs, epochMs) === 0);
   const formatEnd = (epochMs: number): string =>
     isToday ? formatBeijingTime(epochMs) : formatDateTime(t, epochMs, nowMs);
-  return { from: formatEnd(fromMs), to: formatEnd(toMs) };
+  return { from: formatEnd(fromMs), to: formatEnd(toMs), isToday };
 }

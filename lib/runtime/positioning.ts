@@ -38,9 +38,9 @@ export async function requestCurrentPosition(
   runtime: Runtime,
 ): Promise<CommandResult<Coordinates>> {
   await requestPermission(runtime, 'location');
-  if (!isLocationGranted(runtime.store.getState().locationPermission)) {
-    return createFailure('locationDenied');
-  }
+  const { locationPermission } = runtime.store.getState();
+  if (!isLocationGranted(locationPermission)) return createFailure('locationDenied');
+  if (locationPermission === 'approximate') return createFailure('locationApproximate');
   const fix = await acquireFix(runtime);
   return fix ? createSuccess({ lat: fix.lat, lng: fix.lng }) : createFailure('noFix');
 }

@@ -77,7 +77,7 @@ export function buildCarPlayScreen(
   session: Session | null,
   nowMs: number,
 ): CarPlayScreen {
-  const dismissTitle = t('liveStatus.dismiss');
+  const dismissTitle = t('common.ok');
   if (!session) {
     const rows = [{ title: t('liveStatus.status'), detail: t('errors.notParking') }];
     const actionTitle = t('liveStatus.start');

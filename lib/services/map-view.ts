@@ -33,6 +33,6 @@ export interface MapViewProps {
   circles: MapCircle[];
   markers: MapMarker[];
   isDark: boolean;
-  /** Makes the map interactive. Without it, the map ignores touches. */
+  /** Called with the position of a tap. */
   onPress?: (position: Coordinates) => void;
 }

@@ -154,6 +154,16 @@ describe('the summary', () => {
     expect(screen.getByText('9 Jan, 13:22 – 9 Jan, 14:22')).toBeOnTheScreen();
   });
 
+  test('bills a corrected end by the minutes that it shows', async () => {
+    await renderParked({ minutesAgo: 180 });
+    await advanceTime(20_000);
+    await swipeBar('end-bar');
+    await pressButton('Edit end time');
+    await pickOption('Hour', '13');
+    await pressButton('Save');
+    expect(screen.getByText('Estimated fee · 2 h')).toBeOnTheScreen();
+  });
+
   test('closes with Done', async () => {
     await renderParked();
     await swipeBar('end-bar');

@@ -129,3 +129,10 @@ test('leaving with changes asks first', async () => {
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('"Use my location" says when Precise Location is off', async () => {
+  await renderApp(buildMallData(), { locationPermission: 'approximate' });
+  await openZoneEditor(/^Mall P2/);
+  await pressButton('Use my location');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Precise Location is off/);
+});
