@@ -6,6 +6,7 @@ import { StorageNotice } from '@/components/storage-notice';
 import { ErrorMessage } from '@/components/ui/banner';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { useCommand } from '@/hooks/use-command';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
@@ -72,4 +73,4 @@ export function ActiveView({ session, onEnded }: ActiveViewProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ ticket: { flexGrow: 1 } });
+const styles = StyleSheet.create({ ticket: { flexGrow: 1, marginBottom: -SPACING.tight } });

@@ -126,7 +126,7 @@ export function TicketHead({ session }: { session: ActiveSession }): ReactElemen
 const styles = StyleSheet.create({
   panel: {
     gap: SPACING.small,
-    paddingTop: SPACING.gutter,
+    paddingVertical: SPACING.gutter,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },

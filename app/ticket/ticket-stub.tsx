@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     gap: 10,
-    padding: 16,
+    padding: SPACING.card,
     paddingTop: SPACING.gutter,
     borderTopWidth: 0,
     borderTopLeftRadius: 0,

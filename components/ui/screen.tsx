@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     height: 320,
     borderRadius: RADII.pill,
   },
-  header: { minHeight: 60, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.tight },
+  header: { minHeight: 54, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.tight },
   backButton: { marginLeft: -10 },
   title: { flexGrow: 1, paddingRight: SPACING.small },
   content: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.gutter },
