@@ -60,7 +60,7 @@ export function RootNavigator(): ReactElement {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer ref={navigationRef} theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="tabs" component={TabNavigator} />
