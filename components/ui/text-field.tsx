@@ -1,4 +1,5 @@
 import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES } from '@/constants/theme';
@@ -48,7 +49,9 @@ export interface BareInputProps extends TextInputProps {
 export function BareInput({ InputComponent = TextInput, ...props }: BareInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { weight, maxScale } = TEXT_STYLES.value;
-  const fontStyle = getFontStyle(weight, props.value || (props.placeholder ?? ''));
+  const { i18n } = useTranslation();
+  // The font follows the language, not `value`: restyling an input can interrupt pinyin composition.
+  const fontStyle = getFontStyle(weight, i18n.language === 'zh-Hans');
   return (
     <InputComponent
       placeholderTextColor={colors.secondaryText}

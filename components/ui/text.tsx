@@ -25,10 +25,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Inter has no Chinese glyphs and its fallback loses the weight, so Chinese uses the system font. */
-export function getFontStyle(weight: FontWeight, text: string): TextStyle {
-  return hasChineseCharacters(text)
-    ? { fontWeight: weight }
-    : { fontFamily: FONT_FAMILIES[weight] };
+export function getFontStyle(weight: FontWeight, isChinese: boolean): TextStyle {
+  return isChinese ? { fontWeight: weight } : { fontFamily: FONT_FAMILIES[weight] };
 }
 
 export function Text({
@@ -46,7 +44,7 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={[
         metrics,
-        getFontStyle(weight, String(props.children)),
+        getFontStyle(weight, hasChineseCharacters(String(props.children))),
         { color: colors[color], textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
