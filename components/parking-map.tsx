@@ -46,7 +46,7 @@ interface MapPlaceholderProps {
   children?: ReactNode;
 }
 
-/** Takes the place of a map when there is no position or no map view. */
+/** Replaces the map when there is no position or no map view. */
 export function MapPlaceholder(props: MapPlaceholderProps): ReactElement {
   const { colors } = useTheme();
   return (

@@ -25,7 +25,7 @@ export function DeleteSessionSheet({ session, onClose }: DeleteSessionSheetProps
     <ConfirmSheet
       title={t('history.deleteTitle')}
       message={t('history.deleteMessage', {
-        place: getLocationName(t, session),
+        location: getLocationName(t, session),
         date: formatDate(t, Date.parse(session.startAt), nowMs),
         fee: formatYuan(session.feeYuan),
       })}

@@ -7,6 +7,7 @@ import { EndTimeButton } from '@/components/end-time-button';
 import { FeeBreakdown } from '@/components/fee-breakdown';
 import { FeeHero } from '@/components/fee-hero';
 import { MapPlaceholder } from '@/components/parking-map';
+import { renderRuleDetailRows } from '@/components/rule-detail-rows';
 import { ErrorMessage } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
@@ -22,7 +23,7 @@ import { useEndedSession, useRuntime } from '@/hooks/use-runtime';
 import { formatCoordinates } from '@/lib/domain/coordinates';
 import { getSessionCoordinates } from '@/lib/domain/session';
 import type { EndedSession } from '@/lib/domain/types';
-import { getLocationName, getRuleName } from '@/lib/runtime/format-rule';
+import { getLocationName } from '@/lib/runtime/format-rule';
 import { formatDateTime } from '@/lib/runtime/format-time';
 import { openDirections } from '@/lib/runtime/link-commands';
 
@@ -46,14 +47,7 @@ function SessionFacts({ session }: { session: EndedSession }): ReactElement {
         value={formatDateTime(t, Date.parse(session.endAt), nowMs)}
         action={<EndTimeButton session={session} />}
       />
-      {session.zoneName !== '' && (
-        <DetailRow icon="location-outline" label={t('summary.zone')} value={session.zoneName} />
-      )}
-      <DetailRow
-        icon="pricetag-outline"
-        label={t('summary.rule')}
-        value={getRuleName(t, session.ruleSnapshot)}
-      />
+      {renderRuleDetailRows(t, session)}
       {session.note !== '' && (
         <DetailRow icon="create-outline" label={t('history.note')} value={session.note} />
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
+import { Card, MessageCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
@@ -21,15 +21,7 @@ const MAX_BAR_HEIGHT = 56;
 export function FeeChart({ pricing }: { pricing: Pricing | null }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!pricing) {
-    return (
-      <Card>
-        <Text variant="secondary" color="secondaryText">
-          {t('ruleEditor.chartEmpty')}
-        </Text>
-      </Card>
-    );
-  }
+  if (!pricing) return <MessageCard message={t('ruleEditor.chartEmpty')} />;
 
   const maxYuan = Math.max(1, calculateFee(pricing, MINUTES_PER_DAY * MINUTE_MS));
   return (

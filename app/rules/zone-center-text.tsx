@@ -1,9 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/icon';
-import { layoutStyles, Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { HintRow } from '@/components/ui/hint-row';
 import { useRuntime } from '@/hooks/use-runtime';
 import { formatCoordinates } from '@/lib/domain/coordinates';
 import type { Coordinates } from '@/lib/domain/types';
@@ -32,11 +30,9 @@ export function ZoneCenterText({ center }: { center: Coordinates | null }): Reac
       : t('ticket.findingAddress');
   const hint = t(runtime.services.MapView ? 'zoneEditor.placeHint' : 'zoneEditor.noCenter');
   return (
-    <Row gap={6} align="flex-start">
-      <Icon name="location-outline" size={17} color="secondaryText" />
-      <Text variant="secondary" color="secondaryText" style={layoutStyles.fill}>
-        {center ? `${address}\n${formatCoordinates(center)}` : hint}
-      </Text>
-    </Row>
+    <HintRow
+      icon="location-outline"
+      text={center ? `${address}\n${formatCoordinates(center)}` : hint}
+    />
   );
 }

@@ -41,12 +41,14 @@ export function ReminderPreview(): ReactElement {
   const nowMs = useCurrentTime();
   const settings = useRuntimeState((state) => state.settings);
   const activeSession = useActiveSession();
-  const session =
-    activeSession && planReminders(activeSession, settings, nowMs).length > 0
-      ? activeSession
-      : createExampleSession(nowMs, t('reminders.previewPlace'));
-  const [reminder] = planReminders(session, settings, nowMs);
-  const text = reminder && formatReminder(t, session, reminder);
+
+  function formatNextReminder(session: Session | null): { title: string; body: string } | null {
+    const [reminder] = session ? planReminders(session, settings, nowMs) : [];
+    return session && reminder ? formatReminder(t, session, reminder) : null;
+  }
+  const text =
+    formatNextReminder(activeSession) ??
+    formatNextReminder(createExampleSession(nowMs, t('reminders.previewLocation')));
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.tintedSurface }]}>

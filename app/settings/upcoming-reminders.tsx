@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ListCard } from '@/components/ui/card';
+import { ListCard, MessageCard } from '@/components/ui/card';
 import { layoutStyles, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
@@ -12,16 +12,6 @@ import { formatBeijingTime } from '@/lib/domain/beijing-time';
 import { formatYuan } from '@/lib/domain/money';
 import type { ActiveSession } from '@/lib/domain/types';
 import { formatRelativeTime } from '@/lib/runtime/format-time';
-
-function MessageCard({ message }: { message: string }): ReactElement {
-  return (
-    <Card>
-      <Text variant="secondary" color="secondaryText">
-        {message}
-      </Text>
-    </Card>
-  );
-}
 
 function ReminderList({ session }: { session: ActiveSession }): ReactElement {
   const { t } = useTranslation();

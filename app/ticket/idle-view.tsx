@@ -52,7 +52,9 @@ export function IdleView(): ReactElement {
   const [selectedOffset, setSelectedOffset] = useState(0);
   const [isChoosingRule, setIsChoosingRule] = useState(false);
 
-  const match = matchRule(rules, zones, position.fix, selectedRuleId);
+  const positionMatch = matchRule(rules, zones, position.fix);
+  const match =
+    selectedRuleId === null ? positionMatch : matchRule(rules, zones, position.fix, selectedRuleId);
   const isRuleChosen = match.rule.id === selectedRuleId;
   const offsetMinutes = Math.min(selectedOffset, getMaxOffsetMinutes(sessions, nowMs));
   const dateLabel = (
@@ -61,16 +63,18 @@ export function IdleView(): ReactElement {
     </Text>
   );
 
+  function selectRule(ruleId: string | null): void {
+    setSelectedRuleId(ruleId);
+    setIsChoosingRule(false);
+  }
+
   return (
     <Screen title={t('appName')} action={dateLabel}>
       <ScreenScroll isAboveTabBar>
         <StorageNotice />
         <LocationBanner />
         <Card style={styles.card}>
-          <PositionPreview
-            position={position}
-            zone={match.zone ?? matchRule(rules, zones, position.fix).zone}
-          />
+          <PositionPreview position={position} zone={match.zone ?? positionMatch.zone} />
           <RulePreview
             match={match}
             isChosen={isRuleChosen}
@@ -104,14 +108,8 @@ export function IdleView(): ReactElement {
       {isChoosingRule && (
         <RulePickerSheet
           selectedRuleId={isRuleChosen ? selectedRuleId : null}
-          onSelectAutomatic={() => {
-            setSelectedRuleId(null);
-            setIsChoosingRule(false);
-          }}
-          onSelect={(ruleId) => {
-            setSelectedRuleId(ruleId);
-            setIsChoosingRule(false);
-          }}
+          onSelectAutomatic={() => selectRule(null)}
+          onSelect={selectRule}
           onClose={() => setIsChoosingRule(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { playTapHaptic } from '@/components/ui/haptics';
-import { Icon } from '@/components/ui/icon';
+import { HintRow } from '@/components/ui/hint-row';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { PickerPreview, PickerWheel } from '@/components/ui/picker-wheel';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -111,12 +111,10 @@ export function OffsetPicker(props: OffsetPickerProps): ReactElement {
           onSelect={() => setIsPickingCustom(true)}
         />
       </Row>
-      <Row gap={6} align="flex-start">
-        <Icon name="time-outline" size={17} color="secondaryText" />
-        <Text variant="secondary" color="secondaryText" style={layoutStyles.fill}>
-          {maxMinutes < MAX_PRESET_OFFSET ? `${preview}\n${limitReason}` : preview}
-        </Text>
-      </Row>
+      <HintRow
+        icon="time-outline"
+        text={maxMinutes < MAX_PRESET_OFFSET ? `${preview}\n${limitReason}` : preview}
+      />
       {isPickingCustom && (
         <Sheet
           content="picker"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EndTimeButton } from '@/components/end-time-button';
 import { FeeBreakdown } from '@/components/fee-breakdown';
 import { FeeHero } from '@/components/fee-hero';
+import { renderRuleDetailRows } from '@/components/rule-detail-rows';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -13,7 +14,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/theme';
 import { useMountTime } from '@/hooks/use-current-time';
 import { useEndedSession } from '@/hooks/use-runtime';
-import { getRuleName } from '@/lib/runtime/format-rule';
 import { formatTimeSpan } from '@/lib/runtime/format-time';
 
 interface SummarySheetProps {
@@ -50,14 +50,7 @@ export function SummarySheet({ sessionId, onClose }: SummarySheetProps): ReactEl
           value={`${from} –${isToday ? ' ' : '\n'}${to}`}
           action={<EndTimeButton session={session} />}
         />
-        {session.zoneName !== '' && (
-          <DetailRow icon="location-outline" label={t('summary.zone')} value={session.zoneName} />
-        )}
-        <DetailRow
-          icon="pricetag-outline"
-          label={t('summary.rule')}
-          value={getRuleName(t, session.ruleSnapshot)}
-        />
+        {renderRuleDetailRows(t, session)}
       </View>
       <Divider />
       <FeeBreakdown session={session} />

@@ -51,11 +51,11 @@ export function useSwipeGesture(testId: string, onComplete: () => Promise<boolea
 
   useEffect(() => {
     if (isMotionReduced) return;
-    const nudge = withSequence(
+    const hintAnimation = withSequence(
       withTiming(HINT_PROGRESS, { duration: 260 }),
       withTiming(0, { duration: 340 }),
     );
-    progress.set(withDelay(HINT_DELAY_MS, withRepeat(nudge, HINT_REPEAT_COUNT)));
+    progress.set(withDelay(HINT_DELAY_MS, withRepeat(hintAnimation, HINT_REPEAT_COUNT)));
   }, [isMotionReduced, progress]);
 
   async function runCompletion(): Promise<void> {

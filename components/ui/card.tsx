@@ -5,10 +5,22 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FIXED_COLORS, type Gradient, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Text } from './text';
+
 export function Card({ style, ...props }: ViewProps): ReactElement {
   const { colors } = useTheme();
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return <View style={[styles.card, colorStyle, style]} {...props} />;
+}
+
+export function MessageCard({ message }: { message: string }): ReactElement {
+  return (
+    <Card>
+      <Text variant="secondary" color="secondaryText">
+        {message}
+      </Text>
+    </Card>
+  );
 }
 
 export function Divider(): ReactElement {

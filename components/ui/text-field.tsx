@@ -80,7 +80,7 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? colors.primary : colors.border;
-  // A field that is only blank so far says what it needs, without the alarm of an error color.
+  // An empty `value` shows `errorMessage` in the secondary color, because nothing was typed yet.
   const isRejected = !!errorMessage && props.value !== '';
   const borderColor = isRejected ? colors.error : restingBorder;
   return (

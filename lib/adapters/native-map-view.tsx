@@ -11,7 +11,7 @@ import MapView, {
 import { getMetersPerLongitudeDegree, METERS_PER_LATITUDE_DEGREE } from '@/lib/domain/coordinates';
 import { convertFromMapDatum, convertToMapDatum } from '@/lib/domain/map-datum';
 import type { Coordinates } from '@/lib/domain/types';
-import type { MapViewProps } from '@/lib/services/map-view';
+import type { MapCamera, MapViewProps } from '@/lib/services/map-view';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -25,21 +25,20 @@ function getEventPosition(event: { nativeEvent: { coordinate: LatLng } }): Coord
   return convertFromMapDatum({ lat: latitude, lng: longitude });
 }
 
-function getRegion(lat: number, lng: number, spanM: number): Region {
+function getRegion({ center, spanM }: MapCamera): Region {
   return {
-    ...convertToLatLng({ lat, lng }),
+    ...convertToLatLng(center),
     latitudeDelta: spanM / METERS_PER_LATITUDE_DEGREE,
-    longitudeDelta: spanM / getMetersPerLongitudeDegree(lat),
+    longitudeDelta: spanM / getMetersPerLongitudeDegree(center.lat),
   };
 }
 
 function NativeMapView(props: MapViewProps & { provider: Provider }): ReactElement {
   const { camera, circles, markers, isDark, onPress, provider } = props;
-  const { lat, lng } = camera.center;
   const mapRef = useRef<MapView>(null);
 
   useEffect(() => {
-    mapRef.current?.animateToRegion(getRegion(camera.center.lat, camera.center.lng, camera.spanM));
+    mapRef.current?.animateToRegion(getRegion(camera));
   }, [camera]);
 
   return (
@@ -47,7 +46,7 @@ function NativeMapView(props: MapViewProps & { provider: Provider }): ReactEleme
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       provider={provider}
-      initialRegion={getRegion(lat, lng, camera.spanM)}
+      initialRegion={getRegion(camera)}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -83,3 +83,8 @@ export function calculatePeriodFen(period: BillingPeriod, offsetMs: number): num
 export function isCapReached(period: BillingPeriod, offsetMs: number): boolean {
   return calculateUncappedFen(period, offsetMs) >= period.capFen;
 }
+
+/** Returns the fee of all 24 hours of a period under a daily cap. */
+export function calculateFullDayFen(pricing: Pricing, periodIndex: number): number {
+  return calculatePeriodFen(getBillingPeriod(pricing, periodIndex), DAY_MS);
+}

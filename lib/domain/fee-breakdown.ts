@@ -1,5 +1,5 @@
 import {
-  calculatePeriodFen,
+  calculateFullDayFen,
   calculateUncappedFen,
   countBilledSteps,
   getBillingPeriod,
@@ -19,8 +19,8 @@ export type BreakdownLine = { amountYuan: number } & (
 
 /** Summarizes the complete days under a daily cap, merging day 1 with the rest when they cost the same. */
 function listDayLines(rule: Pricing, dayCount: number): BreakdownLine[] {
-  const firstDayFen = calculatePeriodFen(getBillingPeriod(rule, 0), DAY_MS);
-  const laterDayFen = calculatePeriodFen(getBillingPeriod(rule, 1), DAY_MS);
+  const firstDayFen = calculateFullDayFen(rule, 0);
+  const laterDayFen = calculateFullDayFen(rule, 1);
   const createLine = (firstDay: number, lastDay: number, dayFen: number): BreakdownLine => ({
     kind: 'days',
     firstDay,

@@ -53,7 +53,6 @@ export function calculateChargeProgress(
   return intervalMs === 0 ? 1 : (elapsedMs - previousMs) / intervalMs;
 }
 
-/** Returns how long the rule charges nothing, or null if it never charges. */
-export function getFreeDurationMs(rule: Pricing): number | null {
-  return listFeeIncreases(rule, 0, 1)[0]?.elapsedMs ?? null;
+export function isAlwaysFree(rule: Pricing): boolean {
+  return listFeeIncreases(rule, 0, 1).length === 0;
 }

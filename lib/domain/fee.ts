@@ -1,5 +1,6 @@
 import {
   type BillingPeriod,
+  calculateFullDayFen,
   calculatePeriodFen,
   getBillingPeriod,
   getPeriodIndex,
@@ -21,9 +22,7 @@ export interface FeeIncrease {
 /** Returns the fee of the `periodCount` complete days that precede a period. */
 function calculateCompletedDaysFen(pricing: Pricing, periodCount: number): number {
   if (periodCount === 0) return 0;
-  const firstDayFen = calculatePeriodFen(getBillingPeriod(pricing, 0), DAY_MS);
-  const laterDayFen = calculatePeriodFen(getBillingPeriod(pricing, 1), DAY_MS);
-  return firstDayFen + (periodCount - 1) * laterDayFen;
+  return calculateFullDayFen(pricing, 0) + (periodCount - 1) * calculateFullDayFen(pricing, 1);
 }
 
 /** Returns the fee in yuan. A negative `elapsedMs` costs nothing. */

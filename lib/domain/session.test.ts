@@ -7,7 +7,7 @@ test.each([
   ['no history', [], 120],
   ['a session that ended 12 minutes ago', [buildEndedSession({ minutesAgo: 62 })], 12],
   ['a session that ends in the future', [buildEndedSession({ minutesAgo: 0 })], 0],
-])('with %s the largest offset is as expected', (_, sessions, expectedMinutes) => {
+])('the largest offset follows from %s', (_, sessions, expectedMinutes) => {
   expect(getMaxOffsetMinutes(sessions, NOW_MS)).toBe(expectedMinutes);
 });
 

@@ -62,12 +62,15 @@ test.each([
     'en',
     { isSuccess: true, message: 'Riverside Mall' },
   ],
-])('%s gives response %#', async (name, sessions, language, expectedResponse) => {
-  const appProcess = await launchHeadless({ sessions }, { language });
-  expect(await runCommand(appProcess, { name, source: 'shortcut' })).toMatchObject(
-    expectedResponse,
-  );
-});
+])(
+  '%s returns the localized result for the stored sessions (case %#)',
+  async (name, sessions, language, expectedResponse) => {
+    const appProcess = await launchHeadless({ sessions }, { language });
+    expect(await runCommand(appProcess, { name, source: 'shortcut' })).toMatchObject(
+      expectedResponse,
+    );
+  },
+);
 
 test('the CarPlay status shows the current fee and offers to end', async () => {
   const appProcess = await launchHeadless({ sessions: [buildSession({ minutesAgo: 40 })] });

@@ -20,7 +20,7 @@ export function formatReminder(
   const isLocationUnnamed = session.zoneName === '' && rule.isDefault;
 
   let body: string = t(isLocationUnnamed ? 'notification.defaultRuleBody' : 'notification.body', {
-    place: getLocationName(t, session),
+    location: getLocationName(t, session),
     fee: formatYuan(reminder.feeYuan),
   });
   if (reminder.isCapReached) {

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { hasDailyCap } from '@/lib/domain/billing-period';
 import { DEFAULT_RULE_NAME } from '@/lib/domain/defaults';
-import { getFreeDurationMs } from '@/lib/domain/fee-status';
+import { isAlwaysFree } from '@/lib/domain/fee-status';
 import { formatYuan } from '@/lib/domain/money';
 import type { Pricing, Rule, Session } from '@/lib/domain/types';
 
@@ -28,7 +28,7 @@ export function getStepPrices(pricing: Pricing): { firstPrice: number; lastPrice
 
 /** Formats a summary such as `30 min free · ¥5.00/h`. Only one of the free period and the cap fits. */
 export function formatPriceSummary(t: TFunction, pricing: Pricing): string {
-  if (getFreeDurationMs(pricing) === null) return t('pricing.alwaysFree');
+  if (isAlwaysFree(pricing)) return t('pricing.alwaysFree');
 
   const { freeMinutes, stepMinutes, capYuan } = pricing;
   const { firstPrice, lastPrice } = getStepPrices(pricing);
